@@ -1,0 +1,44 @@
+import type { z } from 'zod';
+import { createBoard, createStage, shareBoardView } from './admin/boards';
+import { createRole } from './admin/roles';
+import { createCard } from './cards/create';
+import { duplicateCard } from './cards/duplicate';
+import { changeCardLabels, changeCardResources, editCard } from './cards/edit';
+import { deleteCard, restoreCard } from './cards/trash';
+import { createCollection } from './collections';
+import type { Command } from './define';
+import { createLabel } from './labels';
+import * as plan from './plan';
+import { editProfile } from './profile';
+
+/**
+ * Every edit that exists. The server's routes, the OpenAPI document and the app's calls all come from here.
+ * A name and its arguments are stored in phones' queues: changed arguments make a new command.
+ */
+export const commands = {
+  createCard,
+  editCard,
+  changeCardResources,
+  changeCardLabels,
+  duplicateCard,
+  deleteCard,
+  restoreCard,
+  createLabel,
+
+  ...plan,
+
+  createCollection,
+
+  editProfile,
+  createBoard,
+  createStage,
+  shareBoardView,
+  createRole,
+};
+
+type Commands = typeof commands;
+export type CommandName = keyof Commands;
+export type ArgsOf<N extends CommandName> = z.output<ReturnType<Commands[N]['input']>>;
+export type ResultOf<N extends CommandName> = Commands[N] extends Command<z.ZodObject, infer Result> ? Result : never;
+
+export const COMMAND_NAMES = Object.keys(commands) as CommandName[];
