@@ -25,6 +25,8 @@ export const HEADERS = {
   /** The sender's clock and calendar date when the command was made. */
   editTime: 'x-edit-time',
   editDate: 'x-edit-date',
+  /** On every answer, so that a phone can tell its server from a proxy or a wifi sign-in page. */
+  server: 'x-work-planning-cards',
 } as const;
 
 /** The socket's close code for a token that is wrong, expired or revoked. */

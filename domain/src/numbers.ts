@@ -34,7 +34,8 @@ export function readHours(typed: string, locale: Locale): number | null {
   const text = typed.trim().toLowerCase();
   const clock = /^(\d+)\s*(?::|h|u|uur)\s*([0-5]?\d)\s*(?:m|min)?$/.exec(text);
   if (clock) return Number(clock[1]) + Number(clock[2]) / 60;
-  const [, amount = '', minutes] = /^([\d.,]+)\s*(?:(m|mins?|minutes?|minuten)|h|hrs?|hours?|u|uur|uren)?$/.exec(text) ?? [];
+  const [, amount = '', minutes] =
+    /^([\d.,]+)\s*(?:(m|mins?|minutes?|minuten)|h|hrs?|hours?|u|uur|uren)?$/.exec(text) ?? [];
   const value = readNumber(amount, locale);
   return value !== null && minutes ? value / 60 : value;
 }

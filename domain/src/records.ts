@@ -249,15 +249,7 @@ export interface Placement extends Dates {
 }
 
 export type NoticeType =
-  | 'mentioned'
-  | 'replied'
-  | 'commented'
-  | 'assigned'
-  | 'unassigned'
-  | 'moved'
-  | 'deleted'
-  | 'blocked'
-  | 'overwritten';
+  'mentioned' | 'replied' | 'commented' | 'assigned' | 'unassigned' | 'moved' | 'deleted' | 'blocked' | 'overwritten';
 
 export interface Notice extends ThreadEntry {
   kind: 'notice';

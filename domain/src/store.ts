@@ -41,8 +41,8 @@ class Table {
 export class RecordStore implements Reader {
   private readonly tables = new Map(KINDS.map((kind) => [kind, new Table(kind)]));
 
-  /** `onWrite` hears of each write, with the record that it replaced. */
-  constructor(private readonly onWrite?: (kind: Kind, id: string, old: AnyRecord | undefined) => void) {}
+  /** Hears of each write, with the record that it replaces. */
+  onWrite?: (kind: Kind, id: string, old: AnyRecord | undefined) => void;
 
   get<K extends Kind>(kind: K, id: string | null | undefined) {
     return (id ? this.tables.get(kind)?.records.get(id) : undefined) as RecordOf<K> | undefined;
@@ -64,6 +64,10 @@ export class RecordStore implements Reader {
         for (const part of this.where(kind, 'cardId', change.id)) this.set(kind, part.id, undefined);
       }
     }
+  }
+
+  everyRecord(): AnyRecord[] {
+    return KINDS.flatMap((kind) => this.all(kind));
   }
 
   /** A kind from a newer server has no table here, and is passed over. */

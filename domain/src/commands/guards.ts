@@ -11,7 +11,12 @@ export function* userHasAccess(tx: Transaction, userId: string, boardId: string)
 }
 
 /** Every id in a command's arguments is read through this: what the actor may not see does not exist. */
-export function* visible<K extends Kind>(tx: Transaction, kind: K, id: string, field: string = kind): Step<RecordOf<K>> {
+export function* visible<K extends Kind>(
+  tx: Transaction,
+  kind: K,
+  id: string,
+  field: string = kind,
+): Step<RecordOf<K>> {
   const record = yield* tx.get(kind, id);
   if (record && (ownerIdOf(record) ?? tx.actor.id) === tx.actor.id) {
     const boardId = boardIdOf(record);

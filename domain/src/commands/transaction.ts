@@ -24,6 +24,8 @@ export interface CommandContext {
 export interface Write {
   record: AnyRecord;
   removed: boolean;
+  /** The command made this record, as opposed to changing it. */
+  isNew?: boolean;
 }
 
 /** A command's view of the records: what is stored, under its own writes. Nothing is kept if the command refuses. */
@@ -58,6 +60,12 @@ export class Transaction {
 
   put<R extends AnyRecord>(record: R): R {
     this.write({ record, removed: false });
+    return record;
+  }
+
+  /** Like `put`, for a record whose arrival the socket announces by name. */
+  create<R extends AnyRecord>(record: R): R {
+    this.write({ record, removed: false, isNew: true });
     return record;
   }
 

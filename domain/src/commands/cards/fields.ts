@@ -42,7 +42,8 @@ export function* cleanChanges(tx: Transaction, card: Card, changes: ValueChanges
   if (status !== undefined || blockedReason !== undefined) {
     const reason = blockedReason === undefined ? card.blockedReason : blockedReason;
     clean.status = status ?? card.status;
-    clean.blockedReason = (clean.status === 'blocked' && cleanText(reason ?? '', 'blockedReason', LIMITS.title)) || null;
+    clean.blockedReason =
+      (clean.status === 'blocked' && cleanText(reason ?? '', 'blockedReason', LIMITS.title)) || null;
   }
   if (changes.startDate !== undefined || changes.endDate !== undefined) {
     const { startDate = card.startDate, endDate = card.endDate } = changes;

@@ -1,0 +1,7 @@
+import { getCard } from './cards';
+import { getDay } from './days';
+
+export const reads = {
+  getCard,
+  getDay,
+};
