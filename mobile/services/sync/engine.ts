@@ -41,7 +41,7 @@ export class SyncEngine {
   };
   private cacheWork: Promise<unknown> = Promise.resolve();
   private hydration: Promise<void> | undefined;
-  private closed = false;
+  private readonly closing = new AbortController();
 
   constructor(private readonly ports: EnginePorts) {
     this.replica = new Replica(ports.userId);
@@ -72,14 +72,14 @@ export class SyncEngine {
 
   /** Starts sending and pulling, or tries again now if they are pausing after a failure. */
   wake = (): void => {
-    if (!this.closed) Object.values(this.loops).forEach((loop) => loop.start());
+    if (!this.closing.signal.aborted) Object.values(this.loops).forEach((loop) => loop.start());
   };
 
   pullSoon = (): void => this.loops.pull.kick();
 
   /** Resolves when nothing more will be written to disk. */
   async close(): Promise<void> {
-    this.closed = true;
+    this.closing.abort();
     Object.values(this.loops).forEach((loop) => loop.stop());
     await Promise.all([this.cacheWork, this.outbox.written()]);
   }
@@ -149,7 +149,7 @@ export class SyncEngine {
 
   private async reach<T>(request: AxiosRequestConfig): Promise<T> {
     try {
-      const answer = await this.ports.api.request<T>(request).finally(() => this.refuseIfClosed());
+      const answer = await this.ports.api.request<T>({ ...request, signal: this.closing.signal });
       this.status.update({ online: true, signedOut: false });
       return answer;
     } catch (error) {
@@ -158,11 +158,6 @@ export class SyncEngine {
       if (isSignedOut(error)) this.status.update({ signedOut: true });
       throw error;
     }
-  }
-
-  /** An answer that comes after a sign-out must not be written to the storage that was just cleared. */
-  private refuseIfClosed(): void {
-    if (this.closed) throw new Unreachable('Closed');
   }
 
   private withCache(work: () => Promise<void>): Promise<void> {

@@ -1,0 +1,57 @@
+import { addDays, utcDateOf } from '@cards/domain/calendar';
+import { baseOf } from '@cards/domain/commands/lastWrite';
+import { STATUSES } from '@cards/domain/records';
+
+/** What a simulated user can see and draw from. */
+export function handOf(random, replica) {
+  return {
+    random,
+    any: (kind) => random.pick(replica.all(kind)),
+    word: () => `word ${random.below(1000)}`,
+    date: () => addDays(utcDateOf(Date.now()), random.below(7) - 2),
+    edit: (record, changes) => ({ id: record.id, changes, base: baseOf(record, changes) }),
+    addOrRemove: (id) => ({ [random.pick(['add', 'remove'])]: [id] }),
+  };
+}
+
+/** For each command, random arguments. A move may throw a TypeError when there is nothing yet to act on. */
+export const MOVES = {
+  createCard: ({ any, word, date, random }) => ({
+    stageId: any('stage').id,
+    title: word(),
+    startDate: date(),
+    checklist: [word(), word()],
+    parentCardId: random.chance(0.2) ? any('card').id : null,
+  }),
+  editCard: ({ any, word, date, edit, random }) =>
+    edit(
+      any('card'),
+      random.pick([
+        { title: word() },
+        { description: word() },
+        { status: random.pick(STATUSES) },
+        { startDate: date(), endDate: null },
+        { stageId: any('stage').id },
+        { locked: random.chance(0.5) },
+      ]),
+    ),
+  changeCardResources: ({ any, addOrRemove }) => ({ id: any('card').id, ...addOrRemove(any('user').id) }),
+  changeCardLabels: ({ any, addOrRemove }) => ({ id: any('card').id, ...addOrRemove(any('label').id) }),
+  duplicateCard: ({ any }) => ({ id: any('card').id }),
+  deleteCard: ({ any }) => ({ id: any('card').id }),
+  restoreCard: ({ any }) => ({ id: any('card').id }),
+  createLabel: ({ random }) => ({ name: random.pick(['Roof', 'roof', 'Urgent']), color: '#D97706' }),
+
+  pickCard: ({ any, date }) => ({ cardId: any('card').id, date: date() }),
+  unpickCard: ({ any, date }) => ({ cardId: any('planEntry').cardId, date: date() }),
+  movePick: ({ any, date }) => ({ cardId: any('planEntry').cardId, date: date(), to: date() }),
+  orderDay: ({ any, date }) => ({ date: date(), cardIds: [any('card').id, any('card').id] }),
+
+  createCollection: ({ any, word }) => ({ boardId: any('board').id, title: word() }),
+
+  editProfile: ({ random }) => ({ changes: { workingHours: random.below(10) } }),
+  createBoard: ({ word }) => ({ name: word(), stages: [word()] }),
+  createStage: ({ any, word }) => ({ boardId: any('board').id, name: word() }),
+  createRole: ({ word }) => ({ name: word() }),
+  shareBoardView: ({ any }) => ({ id: any('board').id, viewType: 'agenda', roleIds: [any('role').id] }),
+};
