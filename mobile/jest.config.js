@@ -1,0 +1,28 @@
+// Packages that ship only ES modules or untranspiled source.
+const transpiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@sentry',
+  '@shopify',
+  'fractional-indexing',
+  'uuid',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${transpiled.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 30_000 };

@@ -1,0 +1,4 @@
+import type { quickAdd as english } from '../en/quickAdd';
+import type { Translated } from '../translated';
+
+export const quickAdd: Translated<typeof english> = {};

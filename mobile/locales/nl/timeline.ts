@@ -1,0 +1,4 @@
+import type { timeline as english } from '../en/timeline';
+import type { Translated } from '../translated';
+
+export const timeline: Translated<typeof english> = {};
