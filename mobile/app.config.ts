@@ -4,7 +4,7 @@ const ACCENT = '#4F46E5';
 const APP_ID = 'app.workplanningcards';
 
 // Expo has one base URL for all platforms, and tells a config nothing about the build, so read the command line.
-const exportsWeb = process.argv.includes('export') && process.argv.some((word) => /(^|=)web$/.test(word));
+const exportsWeb = process.argv.includes('export') && process.argv.some((word: string) => /(^|=)web$/.test(word));
 
 const config: ExpoConfig = {
   name: 'Work Planning Cards',

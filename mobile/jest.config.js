@@ -16,6 +16,8 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+  // npm nests some of Expo's own packages, such as expo-asset, where only Metro looks for them.
+  modulePaths: ['<rootDir>/../node_modules/expo/node_modules'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!${transpiled.join('|')})`,

@@ -40,7 +40,7 @@
       [aria-modal],
       [aria-modal] > div > div {
         overflow: clip !important;
-        outline: none;
+        outline: none !important;
       }
       @media (prefers-reduced-motion: reduce) {
         * {

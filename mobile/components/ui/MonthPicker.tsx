@@ -35,8 +35,8 @@ const gridTheme = ({ colors, size, text }: Theme) => ({
   'stylesheet.calendar.main': { container: {} },
   // The library's own day is left with the week numbers.
   'stylesheet.day.basic': {
-    base: { height: size.target, justifyContent: 'center' },
-    text: text.caption,
+    base: { minHeight: size.target, justifyContent: 'center' },
+    text: { ...text.caption, marginTop: 0 },
     disabledText: { color: colors.quiet },
   },
 });
