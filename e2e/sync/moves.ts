@@ -42,6 +42,23 @@ export const MOVES = {
   restoreCard: ({ any }) => ({ id: any('card').id }),
   createLabel: ({ random }) => ({ name: random.pick(['Roof', 'roof', 'Urgent']), color: '#D97706' }),
 
+  addComment: ({ any, word, random }) => {
+    const original = random.chance(0.3) ? any('comment') : undefined;
+    return {
+      cardId: original?.cardId ?? any('card').id,
+      replyToId: original?.id,
+      body: word(),
+      mentions: [any('user').id],
+    };
+  },
+  editComment: ({ any, word }) => ({ id: any('comment').id, changes: { body: word(), mentions: [any('user').id] } }),
+  deleteComment: ({ any }) => ({ id: any('comment').id }),
+  logTime: ({ any, date, random }) => ({
+    cardId: any('card').id,
+    start: `${date()}T08:00:00.000Z`,
+    minutes: 1 + random.below(240),
+  }),
+
   pickCard: ({ any, date }) => ({ cardId: any('card').id, date: date() }),
   unpickCard: ({ any, date }) => ({ cardId: any('planEntry').cardId, date: date() }),
   movePick: ({ any, date }) => ({ cardId: any('planEntry').cardId, date: date(), to: date() }),

@@ -6,10 +6,12 @@ import { duplicateCard } from './cards/duplicate';
 import { changeCardLabels, changeCardResources, editCard } from './cards/edit';
 import { deleteCard, restoreCard } from './cards/trash';
 import { createCollection } from './collections';
+import * as comments from './comments';
 import type { Command } from './define';
 import { createLabel } from './labels';
 import * as plan from './plan';
 import { editProfile } from './profile';
+import { logTime } from './time';
 
 /**
  * Every edit that exists. The server's routes, the OpenAPI document and the app's calls all come from here.
@@ -24,6 +26,9 @@ export const commands = {
   deleteCard,
   restoreCard,
   createLabel,
+
+  ...comments,
+  logTime,
 
   ...plan,
 
