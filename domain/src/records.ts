@@ -182,6 +182,11 @@ export interface ChecklistTemplate {
   createdBy: string;
 }
 
+export interface OptionRename {
+  from: string;
+  to: string;
+}
+
 export interface CustomFieldDef {
   kind: 'fieldDef';
   id: string;
@@ -189,6 +194,8 @@ export interface CustomFieldDef {
   name: string;
   type: FieldType;
   options: string[];
+  /** Former names of options, so that a value picked offline before a rename still follows it. */
+  renamedOptions?: OptionRename[];
   unit: string;
   /** Null means every board. */
   boardIds: string[] | null;

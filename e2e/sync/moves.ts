@@ -59,6 +59,36 @@ export const MOVES = {
     minutes: 1 + random.below(240),
   }),
 
+  addChecklistItem: ({ any, word }) => ({ cardId: any('card').id, text: word() }),
+  addChecklistItems: ({ any, word }) => ({ cardId: any('card').id, texts: [word(), word()] }),
+  editChecklistItem: ({ any, word, edit, random }) =>
+    edit(
+      any('checklistItem'),
+      random.pick([
+        { text: word() },
+        { done: random.chance(0.5) },
+        { position: any('checklistItem').position },
+        { order: random.below(4) },
+      ]),
+    ),
+  deleteChecklistItem: ({ any }) => ({ id: any('checklistItem').id }),
+  restoreChecklistItem: ({ any }) => ({ id: any('checklistItem').id }),
+
+  createCustomField: ({ word, random }) => ({
+    name: word(),
+    type: random.pick(['text', 'select']),
+    options: ['Flat', 'Tiled'],
+  }),
+  editCustomField: ({ any, word, random }) => ({
+    id: any('fieldDef').id,
+    changes: random.pick([{ archived: random.chance(0.5) }, { renameOptions: [{ from: 'Flat', to: word() }] }]),
+  }),
+  setFieldValue: ({ any, random }) => ({
+    cardId: any('card').id,
+    fieldId: any('fieldDef').id,
+    value: random.pick(['Flat', 'Tiled', '']),
+  }),
+
   pickCard: ({ any, date }) => ({ cardId: any('card').id, date: date() }),
   unpickCard: ({ any, date }) => ({ cardId: any('planEntry').cardId, date: date() }),
   movePick: ({ any, date }) => ({ cardId: any('planEntry').cardId, date: date(), to: date() }),

@@ -5,9 +5,14 @@ import { createCard } from './cards/create';
 import { duplicateCard } from './cards/duplicate';
 import { changeCardLabels, changeCardResources, editCard } from './cards/edit';
 import { deleteCard, restoreCard } from './cards/trash';
+import { addChecklistItem, addChecklistItems } from './checklist/add';
+import { editChecklistItem } from './checklist/edit';
+import { deleteChecklistItem, restoreChecklistItem } from './checklist/trash';
 import { createCollection } from './collections';
 import * as comments from './comments';
 import type { Command } from './define';
+import { createCustomField, editCustomField } from './fields/definitions';
+import { setFieldValue } from './fields/setValue';
 import { createLabel } from './labels';
 import * as plan from './plan';
 import { editProfile } from './profile';
@@ -29,6 +34,16 @@ export const commands = {
 
   ...comments,
   logTime,
+
+  addChecklistItem,
+  addChecklistItems,
+  editChecklistItem,
+  deleteChecklistItem,
+  restoreChecklistItem,
+
+  createCustomField,
+  editCustomField,
+  setFieldValue,
 
   ...plan,
 

@@ -1,10 +1,15 @@
 import { getActivity } from './activity';
 import { getCard } from './cards';
+import { getChecklist } from './checklist';
+import { getCustomFields, getFieldValues } from './customFields';
 import { getCollectionSummary } from './collectionSummary';
 import { getDay } from './days';
 
 export const reads = {
   getCard,
+  getChecklist,
+  getCustomFields,
+  getFieldValues,
   getActivity,
   getCollectionSummary,
   getDay,
