@@ -1,4 +1,5 @@
 import { addDays, utcDateOf } from '@cards/domain/calendar';
+import { BULK_ACTIONS } from '@cards/domain/commands/cards/bulk';
 import { baseOf } from '@cards/domain/commands/lastWrite';
 import { STATUSES } from '@cards/domain/records';
 
@@ -40,6 +41,14 @@ export const MOVES = {
   duplicateCard: ({ any }) => ({ id: any('card').id }),
   deleteCard: ({ any }) => ({ id: any('card').id }),
   restoreCard: ({ any }) => ({ id: any('card').id }),
+  bulkEditCards: ({ any, random }) => ({
+    cardIds: [any('card').id, any('card').id, any('card').id],
+    action: random.pick(BULK_ACTIONS),
+    status: random.pick(STATUSES),
+    stageId: any('stage').id,
+    resourceIds: [any('user').id],
+    labelIds: [any('label')?.id].filter(Boolean),
+  }),
   createLabel: ({ random }) => ({ name: random.pick(['Roof', 'roof', 'Urgent']), color: '#D97706' }),
 
   addComment: ({ any, word, random }) => {

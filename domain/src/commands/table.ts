@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { createBoard, createStage, shareBoardView } from './admin/boards';
 import { createRole } from './admin/roles';
+import { bulkEditCards } from './cards/bulk';
 import { createCard } from './cards/create';
 import { duplicateCard } from './cards/duplicate';
 import { changeCardLabels, changeCardResources, editCard } from './cards/edit';
@@ -30,6 +31,7 @@ export const commands = {
   duplicateCard,
   deleteCard,
   restoreCard,
+  bulkEditCards,
   createLabel,
 
   ...comments,

@@ -4,6 +4,8 @@ import { getChecklist } from './checklist';
 import { getCustomFields, getFieldValues } from './customFields';
 import { getCollectionSummary } from './collectionSummary';
 import { getDay } from './days';
+import { search } from './search';
+import { getTrash } from './trash';
 
 export const reads = {
   getCard,
@@ -13,4 +15,6 @@ export const reads = {
   getActivity,
   getCollectionSummary,
   getDay,
+  search,
+  getTrash,
 };
