@@ -72,11 +72,3 @@ export async function goOffline(page: Page) {
     await returnToApp();
   };
 }
-
-/** A real long-press with the mouse. `until` is what it should lead to, since a busy machine needs a longer hold. */
-export async function longPress(target, until, position?) {
-  await target.hover({ position });
-  await target.page().mouse.down();
-  await expect(until).toBeVisible();
-  await target.page().mouse.up();
-}

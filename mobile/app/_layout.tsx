@@ -1,12 +1,17 @@
 import { Stack } from 'expo-router';
 import { Providers } from '@/components/Providers';
 import { useAppReady } from '@/hooks/useAppReady';
+import { SessionContext } from '@/hooks/useSession';
+import { useRestoredSession } from '@/modules/shell/useRestoredSession';
 
 export default function RootLayout() {
-  if (!useAppReady()) return null;
+  const { restored, session } = useRestoredSession();
+  if (!useAppReady(restored)) return null;
   return (
-    <Providers>
-      <Stack screenOptions={{ headerShown: false }} />
-    </Providers>
+    <SessionContext value={session}>
+      <Providers>
+        <Stack screenOptions={{ headerShown: false }} />
+      </Providers>
+    </SessionContext>
   );
 }

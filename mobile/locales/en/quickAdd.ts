@@ -1,1 +1,5 @@
-export const quickAdd = {} as const;
+export const quickAdd = {
+  noDate: 'No date',
+  date: 'Date',
+  added: 'Card added',
+} as const;

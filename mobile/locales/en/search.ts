@@ -1,1 +1,4 @@
-export const search = {} as const;
+export const search = {
+  field: 'Search cards',
+  hint: 'Search by title or card number',
+} as const;

@@ -1,4 +1,33 @@
 import type { refusals as english } from '../en/refusals';
 import type { Translated } from '../translated';
 
-export const refusals: Translated<typeof english> = {};
+export const refusals: Translated<typeof english> = {
+  invalid: 'Dat is niet geldig.',
+  required: 'Dit mag niet leeg zijn.',
+  too_short: 'Gebruik minstens {{limit}} tekens.',
+  too_long: 'Gebruik hoogstens {{limit}} tekens.',
+  too_many: 'Het maximum is {{limit}}.',
+  out_of_range: 'Gebruik een getal van 0 tot en met {{limit}}.',
+  odd_text: 'Hier staat een teken in dat geen tekst is.',
+  end_before_start: 'Het einde kan niet voor het begin liggen.',
+  other_board: 'Dat hoort bij een ander bord.',
+  no_access: 'Die collega heeft geen toegang tot dit bord.',
+  nested_subcard: 'Een subkaart kan geen subkaarten hebben.',
+  follows_parent: 'Een subkaart zit in de collectie van de hoofdkaart.',
+  signed_out: 'Log opnieuw in.',
+  wrong_credentials: 'Het e-mailadres of het wachtwoord klopt niet.',
+  invite_invalid: 'Deze uitnodigingscode is onbekend of verlopen.',
+  admin_only: 'Alleen een beheerder mag dit doen.',
+  not_yours: 'Alleen de eigenaar mag dit doen.',
+  not_found: 'Het bestaat niet meer, of je hebt geen toegang meer.',
+  locked: 'Deze kaart is vergrendeld.',
+  locked_by_other: 'Alleen wie de kaart vergrendelde, of een beheerder, mag ontgrendelen.',
+  in_trash: 'Het staat in de prullenbak.',
+  id_taken: 'Dit bestaat al.',
+  email_taken: 'Dit e-mailadres heeft al een account.',
+  key_reused: 'Dit is al eerder verstuurd.',
+  too_large: 'Dit is te groot.',
+  rate_limited: 'Te veel pogingen. Wacht even.',
+  storage_full: 'Er is geen ruimte meer om dit op te slaan.',
+  unreachable: 'De server is niet bereikbaar. Controleer je verbinding en probeer het opnieuw.',
+};

@@ -1,4 +1,15 @@
 import type { today as english } from '../en/today';
 import type { Translated } from '../translated';
 
-export const today: Translated<typeof english> = {};
+export const today: Translated<typeof english> = {
+  week: 'Week {{week}}',
+  previous: 'Vorige dag',
+  next: 'Volgende dag',
+  chooseDay: 'Kies een dag',
+  empty: 'Niets gepland voor deze dag',
+  addCard: 'Kaart toevoegen',
+  progress: '{{done}} van {{total}} klaar',
+  finish: 'Klaar: {{title}}',
+  finished: 'Kaart klaar',
+  backToToday: 'Terug naar vandaag',
+};

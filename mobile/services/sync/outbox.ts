@@ -1,7 +1,6 @@
 import { localDateOf } from '@cards/domain/calendar';
 import { commandNamed } from '@cards/domain/commands/execute';
 import type { ArgsOf, CommandName, ResultOf } from '@cards/domain/commands/table';
-import { linkValue } from '@cards/domain/links';
 import { Refusal, type RefusalBody } from '@cards/domain/refusal';
 import { Shelf, type KeyValueStore } from '../storage/shelf';
 import type { Confirmation } from './cache';
@@ -70,16 +69,15 @@ export class Outbox {
   /** Shows the command's effect and queues it. Throws its refusal instead, if it has one. */
   dispatch<N extends CommandName>(name: N, args: ArgsOf<N>): ResultOf<N> {
     const issued = this.issue(name, args);
-    const { result, writes } = this.replica.apply(issued);
-    const [cardId] = writes.flatMap(({ record }) =>
-      record.kind === 'card' ? record.id : (linkValue(record, 'cardId') ?? []),
-    );
+    const { cardId, id } = args as { cardId?: string; id?: string };
+    const cardTitle = this.replica.get('card', cardId ?? id)?.title ?? null;
+    const { result } = this.replica.apply(issued);
     const command: QueuedCommand = {
       format: 1,
       ...issued,
       order: this.queue.nextOrder(this.ports.now()),
       subjectId: (result as { id?: string }).id ?? null,
-      cardTitle: this.replica.get('card', cardId)?.title ?? null,
+      cardTitle,
     };
     this.queue.add(command).then(
       () => this.onQueued(laneOf(command)),

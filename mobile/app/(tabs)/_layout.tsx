@@ -1,6 +1,0 @@
-import { Tabs } from 'expo-router';
-import { TabBar } from '@/components/TabBar';
-
-export default function TabsLayout() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} onAdd={() => {}} />} />;
-}

@@ -1,8 +1,0 @@
-import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-
-export default function SettingsRoute() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('common.tabs.settings')} />} />;
-}
