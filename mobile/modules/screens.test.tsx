@@ -56,7 +56,8 @@ test.each([
   ['Installations · On site', () => <QuickAddSheet defaults={{}} onClose={jest.fn()} />],
 ])('a screen shows "%s"', async (text, Screen) => {
   show(<Screen />);
-  expect(await screen.findByText(text, {}, { timeout: 20_000 })).toBeTruthy();
+  // A field's label is drawn, but hidden from screen readers, which read the input's own name.
+  expect(await screen.findByText(text, { includeHiddenElements: true }, { timeout: 20_000 })).toBeTruthy();
 });
 
 test('a tick on Today finishes the card and marks it pending', async () => {
