@@ -28,10 +28,15 @@ try {
     await page.getByLabel(/New card|Nieuwe kaart/).click();
     await shoot();
     await page.keyboard.press('Escape');
+    await page.getByText(/Pick for|Kies voor/).click();
+    await shoot();
+    await page.keyboard.press('Escape');
     await page.getByText('Install panels').click();
     await shoot();
+    await page.getByRole('tab', { name: 'Checklist' }).click();
+    await shoot();
     for (const tab of ['boards', 'settings']) await page.goto(`${server.url}/app/${tab}`).then(shoot);
-    await sharp(shots, { join: { across: shots.length, shim: 12, background: 'gray' } })
+    await sharp(shots, { join: { across: 4, shim: 12, background: 'gray' } })
       .png({ palette: true })
       .toFile(join(process.argv[2] ?? '.', `screens-${look.colorScheme}.png`));
   }

@@ -9,10 +9,12 @@ import { JoinScreen } from './account/JoinScreen';
 import { SignInScreen } from './account/SignInScreen';
 import { BoardsScreen } from './boards/BoardsScreen';
 import { CardScreen } from './card/CardScreen';
+import { ChecklistTab } from './checklist/ChecklistTab';
 import { QuickAddSheet } from './quickAdd/QuickAddSheet';
 import { SearchScreen } from './search/SearchScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { NotSavedScreen } from './shell/NotSavedScreen';
+import { PickSheet } from './today/PickSheet';
 import { TodayScreen } from './today/TodayScreen';
 
 const mockUser = { kind: 'user', id: 'me', name: 'Noor', email: 'noor@example.com', isAdmin: true, roleIds: [] };
@@ -52,6 +54,8 @@ test.each([
   ['Resources', CardScreen],
   ['Search by title or card number', SearchScreen],
   ['Sign out', SettingsScreen],
+  ['No items yet', () => <ChecklistTab cardId="card" />],
+  [/Coming up/, () => <PickSheet date="2001-01-01" title="Pick" onClose={jest.fn()} />],
   ['Everything has been saved', NotSavedScreen],
   ['Installations · On site', () => <QuickAddSheet defaults={{}} onClose={jest.fn()} />],
 ])('a screen shows "%s"', async (text, Screen) => {

@@ -9,4 +9,6 @@ export const card = {
   locked: 'Locked',
   lockedBy: 'Locked by {{name}}',
   gone: 'This card is gone, or you have no access to it',
+  info: 'Info',
+  checklist: 'Checklist',
 } as const;

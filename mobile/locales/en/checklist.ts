@@ -1,1 +1,6 @@
-export const checklist = {} as const;
+export const checklist = {
+  add: 'Add an item, or paste a list',
+  empty: 'No items yet',
+  options: 'Options for {{text}}',
+  deleted: 'Item deleted',
+} as const;

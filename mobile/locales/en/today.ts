@@ -9,4 +9,12 @@ export const today = {
   finish: 'Done: {{title}}',
   finished: 'Card done',
   backToToday: 'Back to today',
+  pick: 'Pick for today',
+  pickFor: 'Pick for {{day}}',
+  filter: 'Filter cards',
+  leftOpen: 'Left open',
+  inProgress: 'In progress',
+  overdue: 'Overdue',
+  unplanned: 'Unplanned',
+  comingUp: 'Coming up',
 } as const;

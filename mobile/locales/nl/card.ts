@@ -12,4 +12,6 @@ export const card: Translated<typeof english> = {
   locked: 'Vergrendeld',
   lockedBy: 'Vergrendeld door {{name}}',
   gone: 'Deze kaart bestaat niet meer, of je hebt er geen toegang toe',
+  info: 'Info',
+  checklist: 'Checklist',
 };

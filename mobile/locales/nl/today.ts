@@ -12,4 +12,12 @@ export const today: Translated<typeof english> = {
   finish: 'Klaar: {{title}}',
   finished: 'Kaart klaar',
   backToToday: 'Terug naar vandaag',
+  pick: 'Kies voor vandaag',
+  pickFor: 'Kies voor {{day}}',
+  filter: 'Kaarten filteren',
+  leftOpen: 'Blijven liggen',
+  inProgress: 'Bezig',
+  overdue: 'Te laat',
+  unplanned: 'Ongepland',
+  comingUp: 'Binnenkort',
 };

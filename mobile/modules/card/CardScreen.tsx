@@ -1,27 +1,26 @@
-import { isLockedFor } from '@cards/domain/commands/cards/lock';
-import { STATUSES } from '@cards/domain/records';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Header } from '@/components/ui/Header';
-import { LinkedText } from '@/components/ui/LinkedText';
+import { IconTabs } from '@/components/ui/IconTabs';
 import { LoadingNotice } from '@/components/ui/LoadingNotice';
 import { PendingBadge } from '@/components/ui/PendingBadge';
 import { Screen } from '@/components/ui/Screen';
-import { Segments } from '@/components/ui/Segments';
-import { Text } from '@/components/ui/Text';
-import { useMe, usePending, useRecord } from '@/hooks/useSelect';
+import { usePending, useRecord } from '@/hooks/useSelect';
 import { useSyncStatus } from '@/hooks/useSession';
-import { CardFacts } from './CardFacts';
-import { setStatus } from './setStatus';
+import { ChecklistTab } from '../checklist/ChecklistTab';
+import { InfoTab } from './InfoTab';
+
+const TABS = [
+  { value: 'info', icon: 'info' },
+  { value: 'checklist', icon: 'check-square' },
+] as const;
 
 export function CardScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const me = useMe();
+  const { id, tab: linkedTab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const card = useRecord('card', id);
   const collection = useRecord('collection', card?.collectionId);
-  const locker = useRecord('user', card?.lockedBy);
   const pending = usePending(id);
   const loaded = useSyncStatus('loaded');
   if (!card || card.deletedAt) {
@@ -31,26 +30,16 @@ export function CardScreen() {
       </Screen>
     );
   }
+  const tab = TABS.find(({ value }) => value === linkedTab)?.value ?? 'info';
   const overline = [card.number && `#${card.number}`, collection?.title].filter(Boolean).join(' · ');
   return (
-    <Screen
-      scroll
-      header={<Header back overline={overline} title={card.title} actions={pending && <PendingBadge />} />}
-    >
-      <Segments
-        label={t('card.status')}
-        value={card.status}
-        disabled={isLockedFor(card, me)}
-        options={STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
-        onChange={(status) => setStatus(card, status)}
+    <Screen header={<Header back overline={overline} title={card.title} actions={pending && <PendingBadge />} />}>
+      <IconTabs
+        tabs={TABS.map((entry) => ({ ...entry, label: t(`card.${entry.value}`) }))}
+        value={tab}
+        onChange={(next) => router.setParams({ tab: next })}
       />
-      {locker && (
-        <Text variant="detail" tone="amber">
-          {t('card.lockedBy', { name: locker.name })}
-        </Text>
-      )}
-      {card.description ? <LinkedText>{card.description}</LinkedText> : null}
-      <CardFacts card={card} frozen={isLockedFor(card, me)} />
+      {tab === 'info' ? <InfoTab card={card} /> : <ChecklistTab cardId={id} />}
     </Screen>
   );
 }

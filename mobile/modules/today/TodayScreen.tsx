@@ -60,7 +60,7 @@ export function TodayScreen() {
     >
       <View style={styles.top}>
         <DateStrip date={date} onChoose={show} />
-        <DaySummary date={date} onBackToToday={date === today ? undefined : () => show(today)} />
+        <DaySummary date={date} onBackToToday={() => show(today)} />
       </View>
       <CardList cardIds={cardIds} empty={hasStage ? nothing : <FirstSteps />} />
       {choosing && (

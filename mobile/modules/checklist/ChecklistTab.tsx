@@ -1,0 +1,81 @@
+import { inChecklistOrder } from '@cards/domain/commands/checklist/append';
+import { positionAt } from '@cards/domain/commands/checklist/order';
+import { itemsOfList } from '@cards/domain/pastedList';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadingNotice } from '@/components/ui/LoadingNotice';
+import { ReorderList } from '@/components/ui/ReorderList';
+import { Ring } from '@/components/ui/Ring';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { space } from '@/constants/layout';
+import { useSelect } from '@/hooks/useSelect';
+import { useSyncStatus, useUserValue } from '@/hooks/useSession';
+import { editOf } from '@/services/commands';
+import { perform } from '@/services/commands';
+import { ItemRow } from './ItemRow';
+
+export function ChecklistTab({ cardId }: { cardId: string }) {
+  const { t } = useTranslation();
+  const loaded = useSyncStatus('loaded');
+  const items = useSelect((view) => inChecklistOrder(view.where('checklistItem', 'cardId', cardId)));
+  const done = items.filter((item) => item.done).length;
+  const progress = t('today.progress', { done, total: items.length });
+
+  function move(from: number, to: number) {
+    const item = items[from];
+    if (item) perform('editChecklistItem', editOf(item, { position: positionAt(items, item.id, to) }));
+  }
+  const header = (
+    <Row gap="md" style={{ paddingVertical: space.md }}>
+      <Ring value={done / items.length} label={progress} text={`${done}/${items.length}`} />
+      <Text variant="strong">{progress}</Text>
+    </Row>
+  );
+  return (
+    <>
+      <ReorderList
+        data={items}
+        keyOf={(item) => item.id}
+        labelOf={(item) => item.text}
+        renderRow={(item, handle) => <ItemRow itemId={item.id} handle={handle} />}
+        onMove={move}
+        header={items.length > 0 ? header : undefined}
+        empty={loaded ? <EmptyNotice icon="check-square" title={t('checklist.empty')} /> : <LoadingNotice />}
+      />
+      <AddItems cardId={cardId} />
+    </>
+  );
+}
+
+function AddItems({ cardId }: { cardId: string }) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useUserValue(`checklistDraft/${cardId}`, '');
+
+  function add(typed: string) {
+    const texts = itemsOfList(typed);
+    setDraft(texts.length === 0 || perform('addChecklistItems', { cardId, texts }) ? undefined : typed);
+  }
+  // A field of several lines keeps the line ends of a pasted list, and the keyboard stays up after Enter.
+  return (
+    <ActionBar>
+      <View style={{ flex: 1 }}>
+        <TextField
+          multiline
+          minLines={1}
+          hideLabel
+          variant="inset"
+          label={t('checklist.add')}
+          placeholder={t('checklist.add')}
+          value={draft}
+          onChangeText={(text) => (/[\r\n]/.test(text) ? add(text) : setDraft(text))}
+        />
+      </View>
+      <IconButton variant="primary" icon="plus" label={t('common.add')} onPress={() => add(draft)} />
+    </ActionBar>
+  );
+}
