@@ -35,7 +35,10 @@ try {
     await shoot();
     await page.getByRole('tab', { name: 'Checklist' }).click();
     await shoot();
-    for (const tab of ['boards', 'settings']) await page.goto(`${server.url}/app/${tab}`).then(shoot);
+    await page.getByRole('tab', { name: /Activit/ }).click();
+    await shoot();
+    await page.goto(`${server.url}/app/boards`);
+    await shoot();
     await sharp(shots, { join: { across: 4, shim: 12, background: 'gray' } })
       .png({ palette: true })
       .toFile(join(process.argv[2] ?? '.', `screens-${look.colorScheme}.png`));

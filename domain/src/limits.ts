@@ -19,5 +19,5 @@ export const LIMITS = {
 } as const;
 
 export const TRASH_DAYS = 30;
-/** How far back a phone keeps every thread, and how far around today it keeps the whole threads of its user's cards. */
+/** How far back a phone gets every thread without opening it. */
 export const CACHED_DAYS = 14;

@@ -171,3 +171,48 @@ test('a selection keeps its identity while another card changes', async () => {
   edit(b, card.id, { status: 'done' });
   expect(row()).toMatchObject({ card: { status: 'done' }, pending: true });
 });
+
+test('a lone tick, field, pick or deletion reaches a device that was offline', async () => {
+  const { admin, b, card } = await twoDevices();
+  const cardId = card.id;
+  const item = await admin.act('addChecklistItem', { cardId, text: 'Rails' });
+  const field = await admin.act('createCustomField', { name: 'Serial', type: 'text' });
+  await b.sync();
+  const after = async (name, args) => {
+    await admin.act(name, args);
+    await b.sync();
+    return b.replica;
+  };
+  expect(
+    (await after('editChecklistItem', { id: item.id, changes: { done: true } })).all('checklistItem'),
+  ).toMatchObject([{ done: true }]);
+  expect((await after('setFieldValue', { cardId, fieldId: field.id, value: 'A1' })).all('fieldValue')).toMatchObject([
+    { value: 'A1' },
+  ]);
+  expect((await after('pickCard', { cardId, date: today })).all('planEntry')).toHaveLength(1);
+  expect((await after('deleteCard', { id: cardId })).get('card', cardId).deletedAt).not.toBeNull();
+});
+
+test('two people who tick different items offline both keep their tick', async () => {
+  const { admin, a, b, card } = await twoDevices();
+  const items = [];
+  for (const text of ['Hooks', 'Rails']) items.push(await admin.act('addChecklistItem', { cardId: card.id, text }));
+  for (const device of [a, b]) await device.sync();
+  [a, b].forEach((device, index) =>
+    device.dispatch('editChecklistItem', {
+      id: items[index].id,
+      changes: { done: true },
+      base: baseOf(items[index], { done: true }),
+    }),
+  );
+  for (const device of [a, b, a]) await device.sync();
+  expect(a.replica.all('checklistItem')).toMatchObject([{ done: true }, { done: true }]);
+});
+
+test('a mention on a board that was just lost leaves no notice', async () => {
+  const { admin, worker, b, board, card } = await twoDevices();
+  for (const viewType of VIEW_TYPES) await admin.act('shareBoardView', { id: board.id, viewType, roleIds: [] });
+  await admin.act('addComment', { cardId: card.id, body: 'Secret', mentions: [worker.id] });
+  await b.sync();
+  expect([b.replica.all('notice'), b.replica.all('comment')]).toEqual([[], []]);
+});

@@ -7,6 +7,7 @@ import { currentSession, startSession } from '@/services/session';
 import { CreateWorkspaceScreen } from './account/CreateWorkspaceScreen';
 import { JoinScreen } from './account/JoinScreen';
 import { SignInScreen } from './account/SignInScreen';
+import { ActivityTab } from './activity/ActivityTab';
 import { BoardsScreen } from './boards/BoardsScreen';
 import { CardScreen } from './card/CardScreen';
 import { ChecklistTab } from './checklist/ChecklistTab';
@@ -20,7 +21,7 @@ import { TodayScreen } from './today/TodayScreen';
 const mockUser = { kind: 'user', id: 'me', name: 'Noor', email: 'noor@example.com', isAdmin: true, roleIds: [] };
 
 jest.mock('expo-router', () => ({ router: {}, useLocalSearchParams: () => ({ id: 'card' }) }));
-jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), getItemAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => jest.requireActual('crypto').randomFillSync(bytes) }));
 // axios's browser build probes fetch on import, which Expo's stand-in for streams does not survive.
 jest.mock('axios', () => ({ create: jest.fn() }));
@@ -54,6 +55,7 @@ test.each([
   ['Resources', CardScreen],
   ['Search by title or card number', SearchScreen],
   ['Sign out', SettingsScreen],
+  [/Noor created this card/, () => <ActivityTab cardId="card" />],
   ['No items yet', () => <ChecklistTab cardId="card" />],
   [/Coming up/, () => <PickSheet date="2001-01-01" title="Pick" onClose={jest.fn()} />],
   ['Everything has been saved', NotSavedScreen],

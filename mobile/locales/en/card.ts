@@ -11,4 +11,5 @@ export const card = {
   gone: 'This card is gone, or you have no access to it',
   info: 'Info',
   checklist: 'Checklist',
+  activity: 'Activity',
 } as const;

@@ -14,4 +14,5 @@ export const card: Translated<typeof english> = {
   gone: 'Deze kaart bestaat niet meer, of je hebt er geen toegang toe',
   info: 'Info',
   checklist: 'Checklist',
+  activity: 'Activiteit',
 };

@@ -8,12 +8,14 @@ import { PendingBadge } from '@/components/ui/PendingBadge';
 import { Screen } from '@/components/ui/Screen';
 import { usePending, useRecord } from '@/hooks/useSelect';
 import { useSyncStatus } from '@/hooks/useSession';
+import { ActivityTab } from '../activity/ActivityTab';
 import { ChecklistTab } from '../checklist/ChecklistTab';
 import { InfoTab } from './InfoTab';
 
 const TABS = [
   { value: 'info', icon: 'info' },
   { value: 'checklist', icon: 'check-square' },
+  { value: 'activity', icon: 'message-circle' },
 ] as const;
 
 export function CardScreen() {
@@ -39,7 +41,9 @@ export function CardScreen() {
         value={tab}
         onChange={(next) => router.setParams({ tab: next })}
       />
-      {tab === 'info' ? <InfoTab card={card} /> : <ChecklistTab cardId={id} />}
+      {tab === 'info' && <InfoTab card={card} />}
+      {tab === 'checklist' && <ChecklistTab cardId={id} />}
+      {tab === 'activity' && <ActivityTab cardId={id} />}
     </Screen>
   );
 }

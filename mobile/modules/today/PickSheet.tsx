@@ -20,6 +20,8 @@ import { perform } from '@/services/commands';
 
 type Entry = { group: PickGroup; count: number } | { cardId: string };
 
+const Gap = () => <View style={{ height: space.sm }} />;
+
 export function PickSheet({ date, title, onClose }: { date: CalendarDate; title: string; onClose: () => void }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -46,6 +48,7 @@ export function PickSheet({ date, title, onClose }: { date: CalendarDate; title:
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: space.lg }}
+        ItemSeparatorComponent={Gap}
         ListEmptyComponent={loaded ? empty : <LoadingNotice />}
         renderItem={({ item }) =>
           'group' in item ? (

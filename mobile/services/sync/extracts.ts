@@ -1,11 +1,10 @@
 import { addDays, mondayOf, nextWorkingDay, rangeOf } from '@cards/domain/calendar';
-import { CACHED_DAYS } from '@cards/domain/limits';
 import { assigneesOf } from '@cards/domain/placement';
 import type { AnyRecord, CalendarDate, Card } from '@cards/domain/records';
 import type { Reader } from '@cards/domain/store';
 
 /** The cards that are on one of a user's days from `first` to `last`. */
-export function cardsOnDays(reader: Reader, userId: string, first: CalendarDate, last: CalendarDate): Card[] {
+function cardsOnDays(reader: Reader, userId: string, first: CalendarDate, last: CalendarDate): Card[] {
   const picks = reader.where('planEntry', 'userId', userId).filter(({ date }) => first <= date && date <= last);
   const picked = new Set(picks.map((pick) => pick.cardId));
   return reader.all('card').filter((card) => {
@@ -14,9 +13,6 @@ export function cardsOnDays(reader: Reader, userId: string, first: CalendarDate,
     return picked.has(card.id) || (!!range && range.first <= last && first <= range.last);
   });
 }
-
-export const cardsWithWholeThreads = (reader: Reader, userId: string, today: CalendarDate): Card[] =>
-  cardsOnDays(reader, userId, addDays(today, -CACHED_DAYS), addDays(today, CACHED_DAYS));
 
 const SMALL_KINDS = ['workspace', 'user', 'role', 'board', 'stage', 'share', 'label', 'fieldDef'] as const;
 const ROW_PARTS = ['checklistItem', 'fieldValue', 'readMark', 'notice'] as const;

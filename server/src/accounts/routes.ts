@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { getRecord } from '../storage/records';
+import { Guesses } from './guesses';
 import { createInvite } from './invites';
 import { passwordMatches } from './passwords';
 import { createWorkspace, joinWorkspace } from './signUp';
@@ -21,6 +22,7 @@ const openRoute = <Shape extends z.ZodRawShape>(summary: string, body: Shape) =>
 export function accountRoutes(api: Api, services: Services): void {
   const { database, sessions, realtime } = services;
   const { db } = database;
+  const guesses = new Guesses();
 
   api.post(
     '/workspaces',
@@ -38,10 +40,12 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.post('/auth/login', openRoute('Sign in with a password.', credentials), async ({ body }) => {
     const email = cleanEmail(body.email);
+    guesses.count(email);
     const account = await db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
     const matches = await passwordMatches(account?.passwordHash, body.password);
     const user = account && matches && (await getRecord(db, account.workspaceId, 'user', account.userId));
     if (!user || user.deactivatedAt) throw new Refusal('wrong_credentials');
+    guesses.forget(email);
     return sessions.start(user);
   });
 
