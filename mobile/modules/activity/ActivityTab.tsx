@@ -1,15 +1,12 @@
 import { compareText } from '@cards/domain/text';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActionBar } from '@/components/ui/ActionBar';
+import { DraftBar } from '@/components/DraftBar';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
-import { IconButton } from '@/components/ui/IconButton';
 import { LoadingNotice } from '@/components/ui/LoadingNotice';
-import { TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/layout';
 import { useSelect } from '@/hooks/useSelect';
-import { useSyncStatus, useUserValue } from '@/hooks/useSession';
+import { useSyncStatus } from '@/hooks/useSession';
 import { perform } from '@/services/commands';
 import { CommentBubble, EventLine } from './entries';
 import { useWholeThread } from './useWholeThread';
@@ -41,32 +38,12 @@ export function ActivityTab({ cardId }: { cardId: string }) {
           item.kind === 'comment' ? <CommentBubble comment={item} /> : <EventLine event={item} />
         }
       />
-      <CommentBox cardId={cardId} />
+      <DraftBar
+        draftKey={`commentDraft/${cardId}`}
+        label={t('activity.write')}
+        action={{ icon: 'arrow-up', label: t('activity.send') }}
+        onSubmit={(body) => perform('addComment', { cardId, body })}
+      />
     </>
-  );
-}
-
-function CommentBox({ cardId }: { cardId: string }) {
-  const { t } = useTranslation();
-  const [draft, setDraft] = useUserValue(`commentDraft/${cardId}`, '');
-  function send() {
-    if (draft.trim() && perform('addComment', { cardId, body: draft })) setDraft(undefined);
-  }
-  return (
-    <ActionBar>
-      <View style={{ flex: 1 }}>
-        <TextField
-          multiline
-          minLines={1}
-          hideLabel
-          variant="inset"
-          label={t('activity.write')}
-          placeholder={t('activity.write')}
-          value={draft}
-          onChangeText={setDraft}
-        />
-      </View>
-      <IconButton variant="primary" icon="arrow-up" label={t('activity.send')} onPress={send} />
-    </ActionBar>
   );
 }

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
+import { LoadingNotice } from '@/components/ui/LoadingNotice';
 import { space } from '@/constants/layout';
 import { useMe, useSelect } from '@/hooks/useSelect';
+import { useSyncStatus } from '@/hooks/useSession';
 import { sendNow } from '@/services/commands';
 import { showFailure } from '@/services/refusals';
 import { InviteButton } from './InviteButton';
@@ -17,6 +19,8 @@ export function FirstSteps() {
   const { isAdmin } = useMe();
   const boardId = useSelect((view) => boardsInOrder(view)[0]?.id);
   const [busy, setBusy] = useState(false);
+  const loaded = useSyncStatus('loaded');
+  if (!loaded) return <LoadingNotice />;
   if (!isAdmin) return <EmptyNotice icon="trello" title={t('boards.noBoards')} message={t('boards.askAdmin')} />;
 
   function addStarter() {

@@ -2,21 +2,17 @@ import { inChecklistOrder } from '@cards/domain/commands/checklist/append';
 import { positionAt } from '@cards/domain/commands/checklist/order';
 import { itemsOfList } from '@cards/domain/pastedList';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActionBar } from '@/components/ui/ActionBar';
+import { DraftBar } from '@/components/DraftBar';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
-import { IconButton } from '@/components/ui/IconButton';
 import { LoadingNotice } from '@/components/ui/LoadingNotice';
 import { ReorderList } from '@/components/ui/ReorderList';
 import { Ring } from '@/components/ui/Ring';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/layout';
 import { useSelect } from '@/hooks/useSelect';
-import { useSyncStatus, useUserValue } from '@/hooks/useSession';
-import { editOf } from '@/services/commands';
-import { perform } from '@/services/commands';
+import { useSyncStatus } from '@/hooks/useSession';
+import { editOf, perform } from '@/services/commands';
 import { ItemRow } from './ItemRow';
 
 export function ChecklistTab({ cardId }: { cardId: string }) {
@@ -47,35 +43,13 @@ export function ChecklistTab({ cardId }: { cardId: string }) {
         header={items.length > 0 ? header : undefined}
         empty={loaded ? <EmptyNotice icon="check-square" title={t('checklist.empty')} /> : <LoadingNotice />}
       />
-      <AddItems cardId={cardId} />
+      <DraftBar
+        submitsLines
+        draftKey={`checklistDraft/${cardId}`}
+        label={t('checklist.add')}
+        action={{ icon: 'plus', label: t('common.add') }}
+        onSubmit={(text) => perform('addChecklistItems', { cardId, texts: itemsOfList(text) })}
+      />
     </>
-  );
-}
-
-function AddItems({ cardId }: { cardId: string }) {
-  const { t } = useTranslation();
-  const [draft, setDraft] = useUserValue(`checklistDraft/${cardId}`, '');
-
-  function add(typed: string) {
-    const texts = itemsOfList(typed);
-    setDraft(texts.length === 0 || perform('addChecklistItems', { cardId, texts }) ? undefined : typed);
-  }
-  // A field of several lines keeps the line ends of a pasted list, and the keyboard stays up after Enter.
-  return (
-    <ActionBar>
-      <View style={{ flex: 1 }}>
-        <TextField
-          multiline
-          minLines={1}
-          hideLabel
-          variant="inset"
-          label={t('checklist.add')}
-          placeholder={t('checklist.add')}
-          value={draft}
-          onChangeText={(text) => (/[\r\n]/.test(text) ? add(text) : setDraft(text))}
-        />
-      </View>
-      <IconButton variant="primary" icon="plus" label={t('common.add')} onPress={() => add(draft)} />
-    </ActionBar>
   );
 }

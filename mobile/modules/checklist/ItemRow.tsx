@@ -14,8 +14,7 @@ import { TickMark } from '@/components/ui/Tick';
 import { useFormat } from '@/hooks/useFormat';
 import { usePending, useRecord } from '@/hooks/useSelect';
 import { makeStyles } from '@/hooks/useTheme';
-import { editOf } from '@/services/commands';
-import { perform } from '@/services/commands';
+import { editOf, perform } from '@/services/commands';
 import { haptics } from '@/services/haptics';
 import { showToast } from '@/services/toast';
 
