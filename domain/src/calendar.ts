@@ -14,13 +14,8 @@ export const localDateOf = (moment: Date): CalendarDate =>
 
 export const addDays = (date: CalendarDate, days: number): CalendarDate => utcDateOf(Date.parse(date) + days * DAY_MS);
 
-export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
-  (Date.parse(to) - Date.parse(from)) / DAY_MS;
-
 /** 0 for Monday, 6 for Sunday. */
 export const weekdayOf = (date: CalendarDate): number => (new Date(date).getUTCDay() + 6) % 7;
-
-export const isWeekday = (date: CalendarDate): boolean => weekdayOf(date) < 5;
 
 export const mondayOf = (date: CalendarDate): CalendarDate => addDays(date, -weekdayOf(date));
 
@@ -47,8 +42,3 @@ export function spansDay({ startDate, endDate }: Dates, date: CalendarDate): boo
 }
 
 export const datesOf = ({ startDate, endDate }: Dates): Dates => ({ startDate, endDate });
-
-export const shiftDates = ({ startDate, endDate }: Dates, days: number): Dates => ({
-  startDate: startDate && addDays(startDate, days),
-  endDate: endDate && addDays(endDate, days),
-});

@@ -18,6 +18,5 @@ export const LIMITS = {
   passwordMax: 200,
 } as const;
 
-export const TRASH_DAYS = 30;
 /** How far back a phone gets every thread without opening it. */
 export const CACHED_DAYS = 14;

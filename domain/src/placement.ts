@@ -17,6 +17,3 @@ export function placementOf(card: Card, picks: readonly PlanEntry[], userId: str
     picks: picks.filter((pick) => live && pick.userId === userId).map((pick) => pick.date),
   };
 }
-
-export const isPlacedOn = (placement: Placement, date: CalendarDate): boolean =>
-  spansDay(placement, date) || placement.picks.includes(date);
